@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+import en from './locales/en.json' with { type: 'json' };
+
+export const TEXTS = { en };
+
+export const LANGUAGES = Object.keys(TEXTS);
+
+/** The first of someone's language tags ("de-AT") that Hallroll speaks. */
+export function pickLanguage(tags) {
+  const codes = tags.map((tag) => tag.split('-')[0].toLowerCase());
+  return codes.find((code) => LANGUAGES.includes(code)) ?? 'en';
+}
+
+export const i18n = createInstance();
+
+i18n.init({
+  resources: Object.fromEntries(LANGUAGES.map((code) => [code, { translation: TEXTS[code] }])),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React and the page's templates escape for themselves.
+  interpolation: { escapeValue: false },
+});

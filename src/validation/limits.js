@@ -1,0 +1,16 @@
+export const LIMITS = {
+  people: 2000,
+  fields: 30,
+  label: 60,
+  name: 60,
+  value: 200,
+  minDuration: 15,
+  maxDuration: 300,
+  bodyBytes: 64 * 1024,
+  pageRows: 200,
+  waitSeconds: 5,
+  importRows: 2000,
+  importColumns: 100,
+  importBytes: 2 * 1024 * 1024,
+  backupBytes: 200 * 1024 * 1024,
+};
