@@ -1,0 +1,1 @@
+export const refuse = (error, details) => ({ ok: false, error, ...details });
