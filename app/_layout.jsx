@@ -1,0 +1,47 @@
+import { hide } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { AppFrame } from '@/components/app/AppFrame';
+import { Crash } from '@/components/app/Crash';
+import { ScreenStack } from '@/components/app/ScreenStack';
+import { Pending } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { Toasts } from '@/components/common/Toasts';
+import { useAppStart } from '@/features/app/hooks/useAppStart';
+import { Providers } from '@/providers';
+import { DisplayProvider } from '@/providers/DisplayProvider';
+import { restart } from '@/services/shell';
+
+function App() {
+  const { ready, error, unsaved, retry } = useAppStart();
+  const failure = (
+    <Screen>
+      <Pending error={error} retry={retry} />
+    </Screen>
+  );
+  return (
+    <>
+      <AppFrame unsaved={unsaved}>{ready && (error ? failure : <ScreenStack />)}</AppFrame>
+      <Toasts />
+    </>
+  );
+}
+
+export default function RootLayout() {
+  return (
+    <Providers>
+      <App />
+    </Providers>
+  );
+}
+
+/** Takes the place of the whole app after an error in drawing it. It touches no data. */
+export function ErrorBoundary() {
+  useEffect(() => {
+    hide();
+  }, []);
+  return (
+    <DisplayProvider>
+      <Crash onRestart={restart} />
+    </DisplayProvider>
+  );
+}

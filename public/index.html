@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="" />
+    <meta name="referrer" content="no-referrer" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <title>Hallroll</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript
+      >Hallroll needs JavaScript. To register for a course, scan its “Any phone” code.</noscript
+    >
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+export function Column({ gap = 12, grow, style, ...props }) {
+  return <View style={[{ gap }, grow && layout.grow, style]} {...props} />;
+}
+
+export function Row({ gap = 8, wrap, grow, style, ...props }) {
+  return (
+    <View
+      style={[styles.row, { gap }, wrap && styles.wrap, grow && layout.grow, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
+
+export const layout = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });

@@ -1,0 +1,3 @@
+import { useTextScale } from './useTextScale';
+
+export const useHasLargeText = () => useTextScale() >= 1.4;
