@@ -1,7 +1,10 @@
 import { createInstance } from 'i18next';
+import de from './locales/de.json' with { type: 'json' };
 import en from './locales/en.json' with { type: 'json' };
+import es from './locales/es.json' with { type: 'json' };
+import fr from './locales/fr.json' with { type: 'json' };
 
-export const TEXTS = { en };
+export const TEXTS = { en, de, fr, es };
 
 export const LANGUAGES = Object.keys(TEXTS);
 
