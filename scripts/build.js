@@ -1,4 +1,4 @@
-// `npm run build` makes all three bundles in dist/; `npm run build -- web` only that one.
+// `npm run build` makes all three bundles in dist/. It also takes a platform, and then a folder.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -7,7 +7,7 @@ import { generateSW } from 'workbox-build';
 import { palettes } from '../src/theme/tokens.js';
 import { runExpo } from './expo.js';
 
-const DIST = 'dist';
+const [PLATFORM = 'all', DIST = 'dist'] = process.argv.slice(2);
 
 async function makeInstallable() {
   const manifest = {
@@ -63,14 +63,7 @@ async function compress(file) {
 }
 
 // Store builds compile their own bytecode, and Hermes' compiler does not run on Arm Linux.
-await runExpo([
-  'export',
-  '--platform',
-  process.argv[2] ?? 'all',
-  '--no-bytecode',
-  '--output-dir',
-  DIST,
-]);
+await runExpo(['export', '--platform', PLATFORM, '--no-bytecode', '--output-dir', DIST]);
 await makeInstallable();
 
 const isForBrowsers = (file) =>

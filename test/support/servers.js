@@ -21,6 +21,11 @@ export async function serve({ standIn = noDatabase, ...options } = {}) {
     url,
     store,
     schema,
+    /** Registers people by the form's first field. */
+    async register(token, ...names) {
+      const { fields } = await store.form({ token });
+      for (const name of names) await store.register({ token, values: { [fields[0].id]: name } });
+    },
     async stop() {
       app.server.closeAllConnections();
       await app.close();
