@@ -1,3 +1,4 @@
+import punycode from 'punycode.js';
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
 import { cleanText, fitsLength, foldText } from './text.js';
@@ -19,6 +20,17 @@ const PHONE = /^(?=.*\d)[\d +-]{6,20}$/;
 // Full-width digits, and the dashes that word processors put in.
 const plainDigits = (text) => text.normalize('NFKC').replace(/[\u2010-\u2015\u2212]/g, '-');
 
+// Chromium's e-mail inputs hand over müller.de as xn--mller-kva.de.
+function readableDomain(address) {
+  try {
+    return address.includes('xn--') && EMAIL.test(address)
+      ? cleanText(punycode.toUnicode(address))
+      : address;
+  } catch {
+    return address;
+  }
+}
+
 // Every message is an error code; `errorText` turns it into words.
 const VALUE_BY_TYPE = {
   text: z.string(),
@@ -28,7 +40,7 @@ const VALUE_BY_TYPE = {
     .regex(NUMBER, 'invalid_number')
     .refine((text) => !COMMA_OR_THOUSANDS.test(text), 'ambiguous_number')
     .overwrite((text) => text.replace(',', '.')),
-  email: z.string().regex(EMAIL, 'invalid_email'),
+  email: z.string().overwrite(readableDomain).regex(EMAIL, 'invalid_email'),
   phone: z.string().overwrite(plainDigits).regex(PHONE, 'invalid_phone'),
   bool: z.enum(['true', 'false'], 'invalid_bool'),
 };

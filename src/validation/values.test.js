@@ -14,6 +14,7 @@ test.each([
   ['email', 'ann@example.org ', 'ann@example.org'],
   ['email', "jörg.o'neil+yoga@müller.de", "jörg.o'neil+yoga@müller.de"],
   ['phone', '\u202a+44\u00a07700\u2011900123\u202c', '+44 7700-900123'],
+  ['email', 'ann@xn--mller-kva.de', 'ann@müller.de'],
   ['phone', '123456', '123456'],
   ['number', '72,5', '72.5'],
   ['number', '0', '0'],
