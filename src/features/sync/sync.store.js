@@ -130,7 +130,10 @@ export function createSyncStore({ network, pollMs = 5000, wait = LIMITS.waitSeco
   return {
     state,
     watch,
-    finish,
+    finish(id) {
+      startAfresh();
+      return finish(id);
+    },
     start() {
       if (stopListening) return;
       const stops = [];
