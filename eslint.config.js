@@ -40,6 +40,13 @@ export default defineConfig([
     files: ['{app,src}/**/*.{js,jsx}'],
     ignores: ['**/*.test.{js,jsx}'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          message: 'A phone draws text only inside Text.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['PluralRules', 'Segmenter', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({

@@ -6,13 +6,14 @@ export const routes = {
   home: '/',
   scan: '/scan',
   settings: '/settings',
-  editor: (params) => ({ pathname: '/editor', params }),
+  newCourse: (params) => ({ pathname: '/new', params }),
   join: ({ token, server }) => ({
     pathname: '/join',
     params: server ? { t: token, s: server } : { t: token },
   }),
   // These take a course's id.
   course: to('/course/[id]'),
+  edit: to('/course/[id]/edit'),
   history: to('/course/[id]/history'),
   attendance: to('/course/[id]/attendance'),
   people: to('/course/[id]/people'),

@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
+import { goBack } from '@/config/routes';
 import { useAsk } from '@/providers/DialogProvider';
-import { warnBeforeUnload } from '@/services/shell';
+import { holdPage } from '@/services/shell';
 import { useTexts } from './useTexts';
 
 /** Asks before an `unsaved` screen is left. Gives `leave(navigate)`, which does not ask. */
@@ -25,7 +26,7 @@ export function useLeaveGuard(unsaved) {
     if (agreed) navigation.dispatch(data.action);
   });
 
-  useEffect(() => (unsaved ? warnBeforeUnload() : undefined), [unsaved]);
+  useEffect(() => (unsaved ? holdPage(goBack) : undefined), [unsaved]);
 
   return (navigate) => {
     // A save that waited for free space may end after the user has gone elsewhere.

@@ -8,10 +8,10 @@ export const TEXTS = { en, de, fr, es };
 
 export const LANGUAGES = Object.keys(TEXTS);
 
-/** The first of someone's language tags ("de-AT") that Hallroll speaks. */
+/** The first of someone's language tags that Hallroll speaks, with its region for dates: "en-GB". */
 export function pickLanguage(tags) {
-  const codes = tags.map((tag) => tag.split('-')[0].toLowerCase());
-  return codes.find((code) => LANGUAGES.includes(code)) ?? 'en';
+  const parsed = tags.map((tag) => /^([a-z]{2})(-[A-Z]{2})?\b/.exec(tag));
+  return parsed.find((match) => LANGUAGES.includes(match?.[1]))?.[0] ?? 'en';
 }
 
 export const i18n = createInstance();

@@ -14,5 +14,5 @@ export function announce(text) {
 
 // Only a browser evicts storage, unloads a form or scrolls under a dragged row.
 export function keepStorage() {}
-export function warnBeforeUnload() {}
+export function holdPage() {}
 export function holdScrollingWhile() {}

@@ -13,15 +13,24 @@ export function keepStorage() {
   navigator.storage?.persist?.();
 }
 
-function listen(event, listener, options) {
-  window.addEventListener(event, listener, options);
-  return () => window.removeEventListener(event, listener, options);
+/** The router does not ask before the browser's own Back or reload, so they are held here. */
+export function holdPage(onBack) {
+  const holding = new AbortController();
+  const { signal } = holding;
+  function onNavigate(event) {
+    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  }
+  window.navigation?.addEventListener('navigate', onNavigate, { signal });
+  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  return () => holding.abort();
 }
-
-export const warnBeforeUnload = () => listen('beforeunload', (event) => event.preventDefault());
 
 /** A touch that starts to scroll cancels a drag. The listener must be there before the touch. */
 export function holdScrollingWhile(isDragging) {
   const hold = (event) => isDragging() && event.cancelable && event.preventDefault();
-  return listen('touchmove', hold, { capture: true, passive: false });
+  const options = { capture: true, passive: false };
+  window.addEventListener('touchmove', hold, options);
+  return () => window.removeEventListener('touchmove', hold, options);
 }

@@ -1,6 +1,6 @@
-/** Hallroll's mark, a ticked hall door, as strokes in a 100 by 100 box. */
+/** Hallroll's mark, a ticked list under a roof, as strokes in a 100 by 100 box. */
 export const MARK = {
-  path: 'M27 76V46a23 23 0 0 1 46 0v30M19 76h62M40 53l8 8 13-15',
+  path: 'M21 39 50 22l29 17M27 54l5 5 9-10M54 55h19M27 73l5 5 9-10M54 74h19',
   strokeWidth: 7,
   cornerRadius: 26,
 };

@@ -21,7 +21,7 @@ export function Choice({ label, options, value, onChange, tabs, ref }) {
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
-            style={[styles.option, options.length > 5 && styles.quarter, chosen && styles.chosen]}
+            style={[styles.option, options.length > 3 && styles.chip, chosen && styles.chosen]}
           >
             <Text variant="label" center style={chosen && styles.chosenText}>
               {option.label}
@@ -59,7 +59,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.neutral.border,
     backgroundColor: colors.raised,
   },
-  quarter: { minWidth: 64 },
+  chip: { flexGrow: 0, minWidth: 68 },
   chosen: { backgroundColor: colors.text, borderColor: colors.text },
   chosenText: { color: colors.surface },
 }));

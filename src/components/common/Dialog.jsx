@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTexts } from '@/hooks/useTexts';
 import { makeStyles } from '@/theme/theme';
@@ -7,6 +7,7 @@ import { Button, ButtonRow } from './Button';
 import { IconBox } from './Icon';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 /** Shown through `useAsk`. With `mustAnswer` it has no Cancel and cannot be dismissed. */
@@ -36,7 +37,7 @@ export function Dialog({
     <Overlay label={title} onDismiss={() => mustAnswer || onAnswer(null)}>
       <SafeAreaView style={styles.scrim}>
         <View style={styles.box}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <Scroll style={styles.words} contentContainerStyle={styles.content}>
             {icon && (
               <View style={styles.icon}>
                 <IconBox name={icon} tone={tone} />
@@ -53,8 +54,10 @@ export function Dialog({
               ) : null}
             </Column>
             {content}
-            {stacked ? <Column gap={8}>{buttons}</Column> : <ButtonRow>{buttons}</ButtonRow>}
-          </ScrollView>
+          </Scroll>
+          <Column gap={8} style={styles.buttons}>
+            {stacked ? buttons : <ButtonRow>{buttons}</ButtonRow>}
+          </Column>
         </View>
       </SafeAreaView>
     </Overlay>
@@ -79,6 +82,8 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.neutral.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: 16, padding: 20, paddingTop: 24 },
+  content: { gap: 16, paddingHorizontal: 20, paddingTop: 24, paddingBottom: 4 },
+  words: { flexGrow: 0, borderRadius: radius.dialog, outlineOffset: -2 },
+  buttons: { padding: 20, paddingTop: 12 },
   icon: { alignItems: 'center' },
 }));

@@ -13,7 +13,7 @@ export function Field({ label, note, hint, error, children }) {
   const styles = useStyles();
   return (
     <Column gap={6}>
-      <Row wrap gap={0} style={styles.caption}>
+      <Row wrap rowGap={0} style={styles.caption}>
         <Text variant="label" style={layout.shrink}>
           {label}
         </Text>
@@ -98,7 +98,7 @@ export function Bound({ as: Control = TextField, control, name, ...props }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  caption: { justifyContent: 'space-between', columnGap: 8 },
+  caption: { justifyContent: 'space-between' },
   input: {
     minHeight: size.input,
     paddingHorizontal: 14,
@@ -108,6 +108,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
     color: colors.text,
+    outlineColor: colors.accent.hue,
   },
   wrong: { borderColor: colors.danger.ink },
   tall: { height: 140, textAlignVertical: 'top', paddingVertical: 12 },

@@ -1,16 +1,26 @@
 import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 import { useColors } from '@/theme/theme';
+
+// Feather has no QR code; this one follows its grid and stroke.
+const QR_CODE = 'M3 3h7v7H3zM14 3h7v7h-7zM3 14h7v7H3zM14 14h3v3h4v4h-3M21 14h0M14 18v3';
 
 export function Icon({ name, size = 20, tone, color }) {
   const colors = useColors();
+  const ink = color ?? colors[tone]?.ink ?? colors.muted;
+  if (name !== 'qr-code') return <Feather aria-hidden name={name} size={size} color={ink} />;
   return (
-    <Feather
-      aria-hidden
-      name={name}
-      size={size}
-      color={color ?? colors[tone]?.ink ?? colors.muted}
-    />
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d={QR_CODE}
+        fill="none"
+        stroke={ink}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
 

@@ -4,10 +4,16 @@ export function Column({ gap = 12, grow, style, ...props }) {
   return <View style={[{ gap }, grow && layout.grow, style]} {...props} />;
 }
 
-export function Row({ gap = 8, wrap, grow, style, ...props }) {
+export function Row({ gap = 8, rowGap = gap, wrap, grow, style, ...props }) {
   return (
     <View
-      style={[styles.row, { gap }, wrap && styles.wrap, grow && layout.grow, style]}
+      style={[
+        styles.row,
+        { columnGap: gap, rowGap },
+        wrap && styles.wrap,
+        grow && layout.grow,
+        style,
+      ]}
       {...props}
     />
   );
@@ -18,4 +24,7 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
 });
 
-export const layout = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+export const layout = StyleSheet.create({
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
+});

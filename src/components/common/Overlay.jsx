@@ -18,7 +18,7 @@ export function Overlay({ label, onDismiss, children }) {
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}

@@ -1,9 +1,10 @@
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useTexts } from '@/hooks/useTexts';
 import { useColors } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 import { IconButton } from './Button';
 import { Column, layout, Row } from './Layout';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 /** A header, a body that scrolls unless it is a list, and the main actions within thumb's reach. */
@@ -48,12 +49,11 @@ export function Screen({
         </Row>
       ) : null}
       {scroll ? (
-        <ScrollView
+        <Scroll
           contentContainerStyle={[listStyle, screenStyles.loose, !title && screenStyles.headless]}
-          keyboardShouldPersistTaps="handled"
         >
           {children}
-        </ScrollView>
+        </Scroll>
       ) : (
         <View style={layout.grow}>{children}</View>
       )}

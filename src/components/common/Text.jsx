@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { announce } from '@/services/shell';
 import { textStyles, useColors } from '@/theme/theme';
 
@@ -17,11 +17,18 @@ export function Text({ variant = 'body', tone, level, center, style, ...props })
   );
 }
 
+// On a phone, only View understands `aria-live`.
+const LIVE_REGION = Platform.OS === 'web' ? 'aria-live' : 'accessibilityLiveRegion';
+
 /** A string that screen readers say when it appears or changes. */
 export function SpokenText({ urgent, children, ...props }) {
   useEffect(() => announce(children), [children]);
   return (
-    <Text role={urgent ? 'alert' : 'status'} aria-live={urgent ? 'assertive' : 'polite'} {...props}>
+    <Text
+      role={urgent ? 'alert' : 'status'}
+      {...{ [LIVE_REGION]: urgent ? 'assertive' : 'polite' }}
+      {...props}
+    >
       {children}
     </Text>
   );

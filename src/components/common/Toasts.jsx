@@ -15,7 +15,9 @@ export function showToast({ text, failed, action }) {
   Toast.show({ type: 'note', text1: text, props: { failed, action }, visibilityTime });
 }
 
-export const hideToast = () => Toast.hide();
+export function hideToast() {
+  Toast.hide();
+}
 
 function Note({ text, failed, action }) {
   const styles = useStyles();

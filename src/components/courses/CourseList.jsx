@@ -17,7 +17,7 @@ export function CourseList({ list }) {
   const { t } = useTexts();
   const { items, reordering } = list;
   const isEmpty = items.length === 0;
-  const create = () => goTo(routes.editor());
+  const create = () => goTo(routes.newCourse());
 
   const warning = list.hasUnreadable && (
     <Banner

@@ -4,10 +4,10 @@ import { Hint } from '@/components/common/Field';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Layout';
 import { Pill } from '@/components/common/Pill';
-import { Text } from '@/components/common/Text';
 import { StatusPill } from '@/components/sessions/StatusPill';
 import { useTexts } from '@/hooks/useTexts';
 import { formatHours } from '@/i18n/formats';
+import { CourseName } from './CourseName';
 
 /** A course in the list. A `featured` one is the current course. */
 export function CourseRow({ item: { course, count, reminders }, featured, ...row }) {
@@ -22,7 +22,7 @@ export function CourseRow({ item: { course, count, reminders }, featured, ...row
       <Avatar name={course.name} tone={featured ? 'accent' : 'neutral'} size={featured ? 56 : 44} />
       <Column grow gap={6}>
         <Column gap={0}>
-          <Text variant={featured ? 'title' : 'heading'}>{course.name}</Text>
+          <CourseName name={course.name} variant={featured ? 'title' : 'heading'} />
           <Hint>{details}</Hint>
         </Column>
         {(people || reminders.length > 0) && (

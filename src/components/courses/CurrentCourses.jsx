@@ -23,7 +23,7 @@ export function CurrentCourses({ items, onOpen, onShortcut }) {
         compact
         grow
         kind="quiet"
-        icon="maximize"
+        icon="qr-code"
         label={t('session.showQr')}
         onPress={() => onShortcut(item, 'qr')}
       />

@@ -10,6 +10,16 @@ import { holdScrollingWhile } from '@/services/shell';
 // The library's own spring takes over a second to rest, and the new order is saved only then.
 const QUICK_SETTLE = { damping: 40, mass: 0.3, stiffness: 900, energyThreshold: 1e-4 };
 
+const IN_BROWSER = Platform.select({
+  web: {
+    // The drag must begin before the list's own gesture, which would cancel it.
+    activationDistance: 1,
+    // Rows are then measured from the top of the list, as on a phone, however far it is scrolled.
+    style: { position: 'static', transform: 'none' },
+  },
+  default: {},
+});
+
 /** A list whose rows are reordered by a long press. `renderItem` gets the `drag` that lifts one. */
 export function DragList({ items, header, renderItem, onMove }) {
   const dragging = useRef(false);
@@ -21,10 +31,10 @@ export function DragList({ items, header, renderItem, onMove }) {
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header}
       containerStyle={layout.grow}
-      style={layout.grow}
+      style={[layout.grow, IN_BROWSER.style]}
       contentContainerStyle={listStyle}
       animationConfig={QUICK_SETTLE}
-      activationDistance={Platform.OS === 'web' ? 1 : 0}
+      activationDistance={IN_BROWSER.activationDistance}
       onDragBegin={() => {
         dragging.current = true;
         haptics.lift();

@@ -1,7 +1,8 @@
-import { Choice, optionsOf } from '@/components/common/Choice';
+import { IconButton } from '@/components/common/Button';
 import { EmptyState, Pending } from '@/components/common/EmptyState';
 import { FadeIn } from '@/components/common/FadeIn';
 import { Hint, SearchField } from '@/components/common/Field';
+import { Column, Row } from '@/components/common/Layout';
 import { ScreenList } from '@/components/common/Screen';
 import { useTexts } from '@/hooks/useTexts';
 import { ParticipantRow } from './ParticipantRow';
@@ -17,19 +18,18 @@ function Nobody({ list, isOver }) {
 /** A session's people, below `children`. */
 export function ParticipantList({ list, date, isOver, children }) {
   const { t } = useTexts();
-  const { search, sort, twins, describe, actions } = list;
+  const { search, twins, describe, actions } = list;
 
   const header = (
     <>
       {children}
-      {list.isLong && <SearchField value={search.query} onChange={search.setQuery} />}
       {list.isLong && (
-        <Choice
-          label={t('session.sort')}
-          options={optionsOf(sort.orders, t, 'session.orders')}
-          value={sort.value}
-          onChange={sort.onChange}
-        />
+        <Row>
+          <Column grow>
+            <SearchField value={search.query} onChange={search.setQuery} />
+          </Column>
+          <IconButton icon="sliders" label={t('session.sort')} onPress={list.chooseOrder} />
+        </Row>
       )}
     </>
   );

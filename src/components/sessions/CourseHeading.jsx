@@ -2,7 +2,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
 import { Hint } from '@/components/common/Field';
 import { Column, Row } from '@/components/common/Layout';
-import { Text } from '@/components/common/Text';
+import { CourseName } from '@/components/courses/CourseName';
 import { useTexts } from '@/hooks/useTexts';
 import { formatHours } from '@/i18n/formats';
 
@@ -14,9 +14,7 @@ export function CourseHeading({ course, date, footer, children }) {
       <Row gap={12}>
         <Avatar name={course.name} tone="accent" size={56} />
         <Column grow gap={0}>
-          <Text variant="title" level={2}>
-            {course.name}
-          </Text>
+          <CourseName name={course.name} variant="title" level={2} />
           <Hint>{day(date, 'long')}</Hint>
           <Hint>{[formatHours(course), course.trainer].filter(Boolean).join(' · ')}</Hint>
         </Column>

@@ -43,7 +43,7 @@ export function SessionActions({ sending: { offers, busy, choose }, onGo }) {
         <Button
           grow
           kind="primary"
-          icon="maximize"
+          icon="qr-code"
           label={t('session.showQr')}
           onPress={() => onGo('qr')}
         />

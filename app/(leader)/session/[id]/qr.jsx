@@ -6,6 +6,7 @@ import { EmptyState, Loading } from '@/components/common/EmptyState';
 import { Column } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
 import { SpokenText, Text } from '@/components/common/Text';
+import { CourseName } from '@/components/courses/CourseName';
 import { CodePicture } from '@/components/qr/CodePicture';
 import { NoServer } from '@/components/registration/NoServer';
 import { useQrScreen } from '@/features/sync/hooks/useQrScreen';
@@ -43,14 +44,13 @@ export default function QrScreen() {
         />
       )}
       <Column gap={4}>
-        <Text
-          variant={session.course.name.length > 20 ? 'title' : 'display'}
+        <CourseName
+          name={session.course.name}
+          variant="display"
           level={1}
           center
           numberOfLines={3}
-        >
-          {session.course.name}
-        </Text>
+        />
         {ready && (
           <Text tone="muted" center>
             {t(`qr.hints.${kind.value}`)}

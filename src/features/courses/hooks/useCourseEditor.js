@@ -67,7 +67,7 @@ export function useCourseEditor() {
     newField,
     back: () => goBack(),
     save: () => saveAnd(goHome),
-    duplicate: () => saveAnd(() => router.replace(routes.editor({ copy: id }))),
+    duplicate: () => saveAnd(() => router.replace(routes.newCourse({ copy: id }))),
     remove: () => run(remove),
   };
 }

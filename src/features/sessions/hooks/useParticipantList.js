@@ -3,6 +3,7 @@ import { goTo, routes } from '@/config/routes';
 import { twinsIn } from '@/features/regulars/identity.rules';
 import { useTexts } from '@/hooks/useTexts';
 import { useDevice } from '@/providers/DeviceProvider';
+import { useAsk } from '@/providers/DialogProvider';
 import { SORT_ORDERS, sortPeople } from '../people.rules';
 import { isEditable } from '../sessions.rules';
 import { useDescribe } from './useDescribe';
@@ -14,7 +15,8 @@ const LONG_LIST = 10;
 
 /** A session's people as the list shows them, and what can be done to one. */
 export function useParticipantList(session) {
-  const { language } = useTexts();
+  const { t, language } = useTexts();
+  const ask = useAsk();
   const store = useDevice().people;
   const undoable = useUndoable();
   const { id, fieldSnapshot: fields } = session ?? {};
@@ -31,11 +33,20 @@ export function useParticipantList(session) {
     [id, store, undoable],
   );
 
+  async function chooseOrder() {
+    const orders = SORT_ORDERS.map((choice) => ({
+      id: choice,
+      label: t(`session.orders.${choice}`),
+      icon: choice === order && 'check',
+    }));
+    setOrder((await ask({ title: t('session.sort'), actions: orders })) ?? order);
+  }
+
   return {
     pending,
     search,
     isLong: people.length >= LONG_LIST || search.query !== '',
-    sort: { orders: SORT_ORDERS, value: order, onChange: setOrder },
+    chooseOrder,
     shown: useMemo(
       () => sortPeople(search.found, order, fields, language),
       [search.found, order, fields, language],

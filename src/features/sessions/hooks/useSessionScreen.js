@@ -39,7 +39,7 @@ export function useSessionScreen() {
     },
     openMenu: session && openMenu,
     back: () => goBack(),
-    edit: () => goTo(routes.editor({ id: course.id })),
+    edit: () => goTo(routes.edit(course.id)),
     showHistory: () => goTo(routes.history(course.id)),
     showNext: next !== date && (() => router.push(routes.course(course.id, { date: next }))),
     /** Opens `person`, `regulars` or `qr`, which start the session if it is not started. */

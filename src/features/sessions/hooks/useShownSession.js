@@ -25,7 +25,6 @@ export function useShownSession(now) {
   const [kept, keep] = useState(null);
   const choice =
     kept?.address === address ? kept : { address, ...choose(course, sessions, params, now) };
-  if (choice !== kept) keep(choice);
 
   const { id, date, create } = choice;
   useEffect(() => {
@@ -35,5 +34,6 @@ export function useShownSession(now) {
   const session = sessions.find((s) =>
     id ? s.id === id || s.replaces.includes(id) : s.date === date,
   );
+  if (choice !== kept || (session && !id)) keep(session ? { address, id: session.id } : choice);
   return { course, sessions, session, date: session?.date ?? date };
 }

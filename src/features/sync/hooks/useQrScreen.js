@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useLocalSearchParams } from 'expo-router';
-import { showToast } from '@/components/common/Toasts';
+import { useEffect } from 'react';
+import { hideToast, showToast } from '@/components/common/Toasts';
 import { goBack, sessionRoute } from '@/config/routes';
 import { useSettings } from '@/features/settings/hooks/useSettings';
 import { useAction } from '@/hooks/useAction';
@@ -28,6 +29,8 @@ export function useQrScreen() {
   const session = useRecord('session', useLocalSearchParams().id);
   const live = useLiveSession(session, true);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // A toast from the screen before would cover the code.
+  useEffect(hideToast, []);
   if (!session) return { missing: true };
 
   const server = liveLink(session)?.server ?? settings.server;

@@ -32,15 +32,6 @@ export default function CourseEditorScreen() {
           note={t('common.optional')}
           autoCapitalize="words"
         />
-        <Bound
-          control={control}
-          name="recipient"
-          label={t('editor.recipient')}
-          note={t('common.optional')}
-          hint={t('editor.recipientHint')}
-          inputMode="email"
-          autoCapitalize="none"
-        />
       </Card>
       <Section title={t('editor.when')}>
         <ScheduleCard control={control} />
@@ -48,6 +39,19 @@ export default function CourseEditorScreen() {
       <Section title={t('editor.fields')}>
         {editor.hasOpenSession && <Banner tone="info" title={t('editor.appliesNext')} />}
         <FieldConfigurator control={control} newField={editor.newField} />
+      </Section>
+      <Section title={t('settings.sending')}>
+        <Card>
+          <Bound
+            control={control}
+            name="recipient"
+            label={t('editor.recipient')}
+            note={t('common.optional')}
+            hint={t('editor.recipientHint')}
+            inputMode="email"
+            autoCapitalize="none"
+          />
+        </Card>
       </Section>
       {!editor.isNew && (
         <Section title={t('editor.about')}>
