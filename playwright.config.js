@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './test/browser/support/chromium.js';
 
+// Sample data is made in Node and read in the browser, so both keep the same time.
+process.env.TZ = PHONE.timezoneId;
+
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/build.js',
