@@ -73,5 +73,5 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['{dev,bench,scripts}/**/*.js', 'server/main.js'], rules: { 'no-console': 'off' } },
-  { files: ['test/native/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
+  { files: ['test/native/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
 ]);
