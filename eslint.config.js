@@ -71,7 +71,14 @@ export default defineConfig([
       '**/*.test.js',
     ],
     languageOptions: { globals: globals.node },
+    // Only bundled code has process.env inlined.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['{dev,bench,scripts}/**/*.js', 'server/main.js'], rules: { 'no-console': 'off' } },
+  {
+    // Playwright requires a destructuring pattern as the first parameter of a fixture.
+    files: ['test/browser/support/fixtures.js'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['test/native/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
 ]);

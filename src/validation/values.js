@@ -21,11 +21,11 @@ const PHONE = /^(?=.*\d)[\d +-]{6,20}$/;
 const plainDigits = (text) => text.normalize('NFKC').replace(/[\u2010-\u2015\u2212]/g, '-');
 
 // Chromium's e-mail inputs hand over müller.de as xn--mller-kva.de.
-function readableDomain(address) {
+function decodeEmailDomain(address) {
+  if (!address.includes('xn--') || !EMAIL.test(address)) return address;
   try {
-    return address.includes('xn--') && EMAIL.test(address)
-      ? cleanText(punycode.toUnicode(address))
-      : address;
+    // eslint-disable-next-line import/no-named-as-default-member -- Node sees no named exports.
+    return cleanText(punycode.toUnicode(address));
   } catch {
     return address;
   }
@@ -40,7 +40,7 @@ const VALUE_BY_TYPE = {
     .regex(NUMBER, 'invalid_number')
     .refine((text) => !COMMA_OR_THOUSANDS.test(text), 'ambiguous_number')
     .overwrite((text) => text.replace(',', '.')),
-  email: z.string().overwrite(readableDomain).regex(EMAIL, 'invalid_email'),
+  email: z.string().overwrite(decodeEmailDomain).regex(EMAIL, 'invalid_email'),
   phone: z.string().overwrite(plainDigits).regex(PHONE, 'invalid_phone'),
   bool: z.enum(['true', 'false'], 'invalid_bool'),
 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { createHttpClient } from '@/lib/api/httpClient';
 import { serve } from '../support/servers.js';

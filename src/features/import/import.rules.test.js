@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { EMAIL, EVERY_TYPE, field, NAME } from '../../../test/support/sessions.js';

@@ -8,13 +8,13 @@ export function identityFields(fields) {
 }
 
 /** Gives the function that names who a row is. Rows that leave the first field empty differ. */
-export function identityIn(fields) {
+function identityIn(fields) {
   const identity = identityFields(fields).sort((a, b) => (a.id < b.id ? -1 : 1));
   return ({ values }) => duplicateKey(identity, values) || `\0${duplicateKey(fields, values)}`;
 }
 
 /** `fields` under the ids of `target`: a field is the same by id, or else by label and type. */
-export function alignFields(fields, target) {
+function alignFields(fields, target) {
   const ids = new Set(fields.map((field) => field.id));
   const targetIds = new Set(target.map((field) => field.id));
   const free = groupInto(
@@ -28,7 +28,7 @@ export function alignFields(fields, target) {
 }
 
 /** Gives the function that moves values from `fields` to the ids of their `aligned` twins. */
-export function valueMover(fields, aligned) {
+function valueMover(fields, aligned) {
   if (aligned.every((field, index) => field === fields[index])) return (values) => values;
   return (values) => Object.fromEntries(aligned.map(({ id }, at) => [id, values[fields[at].id]]));
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { attendanceOf, attendanceTable, periodDates } from '@/features/attendance/attendance.rules';
 import { addDays } from '@/lib/time/calendar';
