@@ -6,13 +6,17 @@ import { z } from 'zod';
 import { recall, remember } from '../../src/validation/inputs.js';
 import { checkValues } from '../../src/validation/values.js';
 import { errorCode } from '../errors.js';
-import { allowOnly } from '../plugins/securityHeaders.js';
+import { createSecurityHook } from '../plugins/securityHeaders.js';
 import { params } from '../plugins/zodSchemas.js';
 import { forgetMemory, readMemory, writeMemory } from './memory.js';
 import { styleHash } from './style.js';
 import { inputName, sendPage } from './view.js';
 
-const helmet = allowOnly({ styleSrc: [styleHash], formAction: ["'self'"], imgSrc: ['data:'] });
+const onSend = createSecurityHook({
+  styleSrc: [styleHash],
+  formAction: ["'self'"],
+  imgSrc: ['data:'],
+});
 const body = z.record(z.string(), z.string());
 
 /** The registration page for any phone's browser: a plain form with no script. */
@@ -27,7 +31,7 @@ export default async function registrationPage(app, { store }) {
     sendPage(reply, { ...request.filledForm, error: errorCode(error, request).error }),
   );
 
-  app.get('/j/:token', { helmet, schema: { params } }, async (request, reply) => {
+  app.get('/j/:token', { onSend, schema: { params } }, async (request, reply) => {
     const { ok, error, course, fields } = await store.form(request.params);
     if (!ok) return sendPage(reply, { error });
     const values = recall('another' in request.query ? {} : readMemory(request), fields);
@@ -38,7 +42,7 @@ export default async function registrationPage(app, { store }) {
   // The limit is checked once the body is read, so that a refusal keeps what was typed.
   app.post(
     '/j/:token',
-    { helmet, preHandler: app.limits.registrations, schema: { params, body } },
+    { onSend, preHandler: app.limits.registrations, schema: { params, body } },
     async (request, reply) => {
       const { token } = request.params;
       const typed = request.body;

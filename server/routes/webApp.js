@@ -2,14 +2,14 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
-import { allowOnly } from '../plugins/securityHeaders.js';
+import { createSecurityHook } from '../plugins/securityHeaders.js';
 
 // The web app reads this mark and takes its own origin as its server.
 const OWN_SERVER_MARK = '<meta name="hallroll-server" content="self">';
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
 const self = "'self'";
-const helmet = allowOnly({
+const onSend = createSecurityHook({
   scriptSrc: [self, "'wasm-unsafe-eval'"],
   styleSrc: [self, "'unsafe-inline'"],
   imgSrc: [self, 'data:', 'blob:'],
@@ -24,7 +24,7 @@ export default async function webApp(app, { root }) {
   if (!root || !existsSync(join(root, 'index.html'))) return;
   await app.register(serveStatic, { root, serve: false, preCompressed: true, cacheControl: false });
 
-  app.get('/*', { helmet }, async (request, reply) => {
+  app.get('/*', { onSend }, async (request, reply) => {
     const path = request.params['*'];
     const forever = NAMED_BY_CONTENT.test(path);
     reply.header('cache-control', forever ? 'public, max-age=31536000, immutable' : 'no-cache');
