@@ -4,6 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createHttpClient } from '@/lib/api/httpClient';
+import { createStandIn } from '../../dev/standIn.js';
+import { buildApp } from '../../server/app.js';
 import { readConfig } from '../../server/config.js';
 import { faultRun } from '../support/faultRun.js';
 import { createSchema, noDatabase } from '../support/postgres.js';
@@ -62,6 +64,17 @@ test('settings have their defaults, and a wrong one is named', () => {
     retentionDays: 90,
   });
   expect(() => readConfig({ ...env, RETENTION_DAYS: '-1' })).toThrow('RETENTION_DAYS must be');
+});
+
+test('closing the app resolves a long poll before its timeout', async () => {
+  const store = createStandIn();
+  const app = await buildApp({ store });
+  const session = await publishOn(store);
+  const poll = session.rows({ wait: 3600 });
+
+  await app.close();
+
+  expect(await poll).toEqual({ ok: true, rows: [] });
 });
 
 describe.skipIf(noDatabase)('The server process', () => {
