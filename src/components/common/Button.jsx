@@ -36,10 +36,11 @@ export function Button({ label, icon, kind = 'secondary', compact, grow, busy, .
   );
 }
 
-/** Buttons with `grow` share its width, and stack when their words need more. */
-export function ButtonRow({ children }) {
+/** Buttons with `grow` share the width and wrap if their labels overflow, upwards with `wrapReverse`. */
+export function ButtonRow({ wrapReverse, children }) {
+  const styles = useStyles();
   return (
-    <Row wrap style={useStyles().row}>
+    <Row wrap style={[styles.row, wrapReverse && styles.wrapReverse]}>
       {children}
     </Row>
   );
@@ -70,6 +71,7 @@ const useStyles = makeStyles((colors) => ({
   compact: { minHeight: size.target, borderRadius: radius.input },
   grow: { flexGrow: 1, minWidth: '48%' },
   row: { alignItems: 'stretch' },
+  wrapReverse: { flexWrap: 'wrap-reverse' },
   square: {
     width: size.target,
     height: size.target,

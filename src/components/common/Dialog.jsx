@@ -56,7 +56,7 @@ export function Dialog({
             {content}
           </Scroll>
           <Column gap={8} style={styles.buttons}>
-            {stacked ? buttons : <ButtonRow>{buttons}</ButtonRow>}
+            {stacked ? buttons : <ButtonRow wrapReverse>{buttons}</ButtonRow>}
           </Column>
         </View>
       </SafeAreaView>

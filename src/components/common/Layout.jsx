@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
 
 export const layout = StyleSheet.create({
   grow: { flex: 1 },
-  shrink: { flexShrink: 1, maxWidth: '100%' },
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
 });

@@ -40,7 +40,13 @@ export function Screen({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" tone="muted" numberOfLines={1}>
+              <Text
+                variant="small"
+                tone="muted"
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={screenStyles.subtitle}
+              >
                 {subtitle}
               </Text>
             ) : null}
@@ -97,6 +103,7 @@ export const screenStyles = StyleSheet.create({
   header: { minHeight: 68, paddingVertical: 8 },
   // As in the platforms' own bars, the title keeps its size so that the buttons beside it fit.
   title: { fontSize: 20, lineHeight: 26 },
+  subtitle: { fontSize: 14, lineHeight: 20 },
   body: { flexGrow: 1, paddingTop: 4, paddingBottom: 16 },
   loose: { gap: 16 },
   headless: { paddingTop: 16 },

@@ -38,6 +38,6 @@ export function CodePicture({ value }) {
 }
 
 const styles = StyleSheet.create({
-  space: { flexGrow: 1, minHeight: 240, alignItems: 'center', justifyContent: 'center' },
+  space: { flexGrow: 1, minHeight: 216, alignItems: 'center', justifyContent: 'center' },
   paper: { position: 'absolute', borderRadius: 20 },
 });
