@@ -133,6 +133,21 @@ describe('ending', () => {
     expect(phone.session(id)).toMatchObject({ status: 'sent', links: [] });
   });
 
+  test('registration closes even if every fetch finds a new row', async () => {
+    const { phone, id, token } = await published();
+    const fetchRows = phone.server.rows;
+    let fetchCount = 0;
+    phone.server.rows = async (request) => {
+      fetchCount += 1;
+      await phone.register(token, `Person ${fetchCount}`);
+      return fetchRows(request);
+    };
+
+    await phone.device.sender.endAndSend(id, phone.share('sent'));
+
+    expect(phone.files).toMatchObject([{ names: ['Person 1'] }]);
+  });
+
   test('the final fetch reads every page', async () => {
     const names = Array.from({ length: 2000 }, (_, at) => `Person ${at}`);
     const { phone, id } = await published(...names);

@@ -3,6 +3,8 @@ import { createLinkStore } from './links.store';
 import { linkOf, liveLink } from './sync.rules';
 
 const DONE = { ok: true };
+// Bounds the closing loop if a server reports `rows_waiting` but returns no rows.
+const MAX_EMPTY_PAGES = 2;
 
 /** The token was closed, or is not ours: the server holds nothing more for this device. */
 const isDisowned = ({ error }) => error === 'closed' || error === 'key_wrong';
@@ -52,22 +54,30 @@ export function createSyncApi({ db, ids, now, connect, settings }) {
     return saved ? { ok: true, arrived: rows.length } : refuse('rows_waiting');
   }
 
-  /** Fetch, save, then erase up to what was saved, until the server has nothing left. */
-  async function close(id, token) {
-    // Proves that the saved people can be read before their other copy goes.
+  /**
+   * Alternates saving one page of rows with `DELETE ?after=<saved cursor>` until the server has no
+   * rows left. The first DELETE closes registration, so new rows cannot prolong the loop.
+   */
+  async function closeLink(id, token) {
+    const getLink = () => linkOf(recordOf(id), token);
+    // Resets the cursor if a stored chunk is corrupt, before the server deletes its copy.
     await db.transact((tx) => tx.people('session', id));
-    for (let refusals = 0; refusals < 2;) {
-      const link = linkOf(recordOf(id), token);
-      if (!link) return DONE;
-      const fetched = await collect(id, link);
-      if (fetched.arrived > 0) continue;
-      const answer =
-        fetched.ok || fetched.disowned
-          ? await call('close', link, { after: link.cursor })
-          : fetched;
-      if (answer.ok || isDisowned(answer)) await links.drop(id, token);
-      else if (fetched.ok && answer.error === 'rows_waiting') refusals += 1;
-      else return answer;
+
+    let emptyPageCount = 0;
+    while (emptyPageCount < MAX_EMPTY_PAGES) {
+      if (!getLink()) return DONE;
+      const fetchResult = await collect(id, getLink());
+      if (!fetchResult.ok && !fetchResult.disowned) return fetchResult;
+
+      const savedLink = getLink();
+      if (!savedLink) return DONE;
+      const closeResult = await call('close', savedLink, { after: savedLink.cursor });
+      if (closeResult.ok || isDisowned(closeResult)) {
+        await links.drop(id, token);
+        return DONE;
+      }
+      if (closeResult.error !== 'rows_waiting') return closeResult;
+      if (!fetchResult.arrived) emptyPageCount += 1;
     }
     return refuse('rows_waiting');
   }
@@ -80,5 +90,5 @@ export function createSyncApi({ db, ids, now, connect, settings }) {
     return DONE;
   }
 
-  return { recordOf, publish, collect, errands: { close, discard, remove: announce } };
+  return { recordOf, publish, collect, errands: { close: closeLink, discard, remove: announce } };
 }
