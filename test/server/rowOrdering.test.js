@@ -7,7 +7,7 @@ import { publishOn } from '../support/sessions.js';
 describe.skipIf(noDatabase)('Ordering of writes in PostgreSQL', () => {
   let schema;
   let store;
-  // Plays a second server process whose transaction is still open.
+  // Simulates a second server process whose transaction is still open.
   let otherClient;
 
   beforeEach(async () => {
