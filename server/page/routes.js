@@ -6,13 +6,13 @@ import { z } from 'zod';
 import { recall, remember } from '../../src/validation/inputs.js';
 import { checkValues } from '../../src/validation/values.js';
 import { errorCode } from '../errors.js';
-import { createSecurityHook } from '../plugins/securityHeaders.js';
+import { createCspHook } from '../plugins/securityHeaders.js';
 import { params } from '../plugins/zodSchemas.js';
 import { forgetMemory, readMemory, writeMemory } from './memory.js';
 import { styleHash } from './style.js';
 import { inputName, sendPage } from './view.js';
 
-const onSend = createSecurityHook({
+const onSend = createCspHook({
   styleSrc: [styleHash],
   formAction: ["'self'"],
   imgSrc: ['data:'],

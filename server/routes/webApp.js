@@ -2,14 +2,14 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
-import { createSecurityHook } from '../plugins/securityHeaders.js';
+import { createCspHook } from '../plugins/securityHeaders.js';
 
 // The web app reads this mark and takes its own origin as its server.
 const OWN_SERVER_MARK = '<meta name="hallroll-server" content="self">';
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
 const self = "'self'";
-const onSend = createSecurityHook({
+const onSend = createCspHook({
   scriptSrc: [self, "'wasm-unsafe-eval'"],
   styleSrc: [self, "'unsafe-inline'"],
   imgSrc: [self, 'data:', 'blob:'],
