@@ -30,6 +30,7 @@ export function Screen({
             lead
           )}
           <View style={layout.grow}>
+            {/* Font scaling is off, as in native headers, so that the buttons fit. */}
             <Text
               variant="title"
               level={1}
@@ -40,13 +41,7 @@ export function Screen({
               {title}
             </Text>
             {subtitle ? (
-              <Text
-                variant="small"
-                tone="muted"
-                numberOfLines={1}
-                allowFontScaling={false}
-                style={screenStyles.subtitle}
-              >
+              <Text variant="small" tone="muted" numberOfLines={1} allowFontScaling={false}>
                 {subtitle}
               </Text>
             ) : null}
@@ -101,9 +96,7 @@ export const screenStyles = StyleSheet.create({
     paddingHorizontal: size.gutter,
   },
   header: { minHeight: 68, paddingVertical: 8 },
-  // As in the platforms' own bars, the title keeps its size so that the buttons beside it fit.
-  title: { fontSize: 20, lineHeight: 26 },
-  subtitle: { fontSize: 14, lineHeight: 20 },
+  title: { lineHeight: 26 },
   body: { flexGrow: 1, paddingTop: 4, paddingBottom: 16 },
   loose: { gap: 16 },
   headless: { paddingTop: 16 },

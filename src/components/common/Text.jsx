@@ -2,6 +2,13 @@ import { useEffect } from 'react';
 import { Platform, Text as NativeText } from 'react-native';
 import { announce } from '@/services/shell';
 import { textStyles, useColors } from '@/theme/theme';
+import { typeScale } from '@/theme/tokens';
+
+/** Returns the size of `variant` in points. Browsers ignore `allowFontScaling` and scale any rem. */
+function getUnscaledSize(variant) {
+  const { fontSize, lineHeight } = typeScale[variant];
+  return { fontSize, lineHeight };
+}
 
 /** `tone` is `muted` or one of the palette's tones. `level` makes it a heading. */
 export function Text({ variant = 'body', tone, level, center, style, ...props }) {
@@ -11,7 +18,13 @@ export function Text({ variant = 'body', tone, level, center, style, ...props })
     <NativeText
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[textStyles[variant], { color }, center && { textAlign: 'center' }, style]}
+      style={[
+        textStyles[variant],
+        props.allowFontScaling === false && getUnscaledSize(variant),
+        { color },
+        center && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );
