@@ -65,8 +65,9 @@ export function createSyncApi({ db, ids, now, connect, settings }) {
 
     let emptyPageCount = 0;
     while (emptyPageCount < MAX_EMPTY_PAGES) {
-      if (!getLink()) return DONE;
-      const fetchResult = await collect(id, getLink());
+      const link = getLink();
+      if (!link) return DONE;
+      const fetchResult = await collect(id, link);
       if (!fetchResult.ok && !fetchResult.disowned) return fetchResult;
 
       const savedLink = getLink();

@@ -60,8 +60,8 @@ export function createSyncStore({ network, pollMs = 5000, wait = LIMITS.waitSeco
     });
   }
 
-  /** Tries a session's final fetch now. */
-  async function finish(id) {
+  /** Runs the final fetch for each closing link of session `id`. Returns the first failure. */
+  async function closeLinks(id) {
     const closing = closingLinks(api.recordOf(id));
     const answers = await Promise.all(
       closing.map(({ token }) => runErrand({ kind: 'close', id, token })),
@@ -86,7 +86,7 @@ export function createSyncStore({ network, pollMs = 5000, wait = LIMITS.waitSeco
         if (watching) report(id, { token: published.token, error: undefined });
       }
       const link = liveLink(api.recordOf(id));
-      if (!link?.server) return finish(id);
+      if (!link?.server) return closeLinks(id);
       const answer = await api.collect(id, link, options);
       if (answer.arrived > 0) onArrival?.();
       if (!answer.disowned) return answer;
@@ -131,8 +131,9 @@ export function createSyncStore({ network, pollMs = 5000, wait = LIMITS.waitSeco
     state,
     watch,
     finish(id) {
+      // A pending long poll would get a 410 once the session is erased.
       startAfresh();
-      return finish(id);
+      return closeLinks(id);
     },
     start() {
       if (stopListening) return;
