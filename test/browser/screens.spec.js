@@ -1,6 +1,6 @@
 // `npm run screenshots` runs this on every display and saves pictures in .cache/screens.
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, MONDAY, test } from './support/fixtures.js';
+import { expect, START_TIME, test } from './support/fixtures.js';
 import { TOURS } from './support/tour.js';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -30,7 +30,7 @@ for (const [display, { textSize = 16, ...viewport }] of Object.entries(DISPLAYS)
         test.slow();
         const options = { viewport, colorScheme, reducedMotion: 'reduce' };
         const leader = await device(options);
-        await leader.page.clock.setSystemTime(`${MONDAY}T17:50+01:00`);
+        await leader.page.clock.setSystemTime(START_TIME);
         const devtools = await leader.page.context().newCDPSession(leader.page);
         await devtools.send('Page.setFontSizes', { fontSizes: { standard: textSize } });
 

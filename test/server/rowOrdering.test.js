@@ -1,8 +1,10 @@
 import pg from 'pg';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { createSchema, noDatabase } from '../support/postgres.js';
-import { openStore } from '../support/servers.js';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { ascending } from '@/lib/lists';
+import { until } from '../support/phone.js';
+import { noDatabase } from '../support/postgres.js';
 import { publishOn } from '../support/sessions.js';
+import { setupStores } from '../support/stores.js';
 
 describe.skipIf(noDatabase)('Ordering of writes in PostgreSQL', () => {
   let schema;
@@ -11,24 +13,17 @@ describe.skipIf(noDatabase)('Ordering of writes in PostgreSQL', () => {
   let otherClient;
 
   beforeEach(async () => {
-    schema = await createSchema();
-    store = await openStore(schema.url);
+    ({ schema, store } = await setupStores());
     otherClient = new pg.Client(schema.url);
     await otherClient.connect();
   });
 
-  afterEach(async () => {
-    await otherClient.end();
-    await store.stop();
-    await schema.drop();
-  });
+  afterEach(() => otherClient.end());
 
   function waitUntilStoreIsBlocked() {
     const query =
       "SELECT 1 FROM pg_stat_activity WHERE application_name = $1 AND wait_event_type = 'Lock'";
-    return vi.waitUntil(async () => (await schema.query(query, [schema.name])).length > 0, {
-      timeout: 20_000,
-    });
+    return until(async () => (await schema.query(query, [schema.name])).length > 0);
   }
 
   function lockSession({ token }) {
@@ -48,7 +43,7 @@ describe.skipIf(noDatabase)('Ordering of writes in PostgreSQL', () => {
 
   test('a batch locks sessions in token order, so two batches cannot deadlock', async () => {
     const sessions = [await publishOn(store), await publishOn(store)];
-    const [firstSession, secondSession] = sessions.sort((a, b) => (a.token < b.token ? -1 : 1));
+    const [firstSession, secondSession] = sessions.sort((a, b) => ascending(a.token, b.token));
     await otherClient.query('BEGIN');
     await lockSession(firstSession);
 

@@ -10,7 +10,7 @@ export { expect };
 
 /** Monday, five minutes after a course at 18:00 has become current. */
 export const MONDAY = '2027-01-11';
-const START = `${MONDAY}T17:50+01:00`;
+export const START_TIME = `${MONDAY}T17:50+01:00`;
 
 export const test = base.extend({
   server: [
@@ -32,7 +32,7 @@ export const test = base.extend({
   },
 
   async leader({ page, watched }, provide) {
-    await page.clock.setSystemTime(START);
+    await page.clock.setSystemTime(START_TIME);
     await provide(watched(page));
   },
 
